@@ -1,0 +1,9 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+// Map glyphs and background data ship inside the phone app.
+config.resolver.assetExts.push('pbf', 'geojson');
+
+// A rem is 16 on phones as in the browser, so that one class gives one size.
+module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });

@@ -1,0 +1,19 @@
+import { fontsStep } from './build/fonts';
+import { iconsStep } from './build/icons';
+import { mapAssetsStep } from './build/mapAssets';
+import { serverStep } from './build/server';
+import { buildIfStale } from './build/step';
+import { webStep } from './build/web';
+
+const STEPS = [fontsStep, iconsStep, mapAssetsStep, serverStep, webStep];
+
+async function buildNamed(names: string[]) {
+  const unknown = names.find((name) => !STEPS.some((step) => step.name === name));
+  if (unknown) throw new Error(`No build step "${unknown}". There are: ${STEPS.map(({ name }) => name).join(', ')}.`);
+  for (const step of STEPS) if (names.length === 0 || names.includes(step.name)) await buildIfStale(step);
+}
+
+buildNamed(process.argv.slice(2)).catch((error: Error) => {
+  console.error(`The build failed: ${error.message}`);
+  process.exitCode = 1;
+});

@@ -1,0 +1,23 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { SCREEN_SLIDE_MS } from '@/constants/layout';
+import { palette } from '@/constants/palette';
+import { NoticeHost } from './NoticeHost';
+
+/** The stack of screens, with notices over them. */
+export function AppShell() {
+  return (
+    <>
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          animation: 'slide_from_right',
+          animationDuration: SCREEN_SLIDE_MS,
+          contentStyle: { backgroundColor: palette.parchment },
+        }}
+      />
+      <NoticeHost />
+      <StatusBar style="dark" />
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { useEffect, useState } from 'react';
+import { fonts } from '@/constants/typography';
+import reading from '@/generated/fonts/CrimsonText.ttf';
+import italic from '@/generated/fonts/CrimsonTextItalic.ttf';
+import strong from '@/generated/fonts/CrimsonTextSemiBold.ttf';
+import caps from '@/generated/fonts/MateSC.ttf';
+import { storesRestored } from '@/stores/persisted';
+
+const FONT_FILES = {
+  [fonts.caps]: caps,
+  [fonts.reading]: reading,
+  [fonts.strong]: strong,
+  [fonts.italic]: italic,
+  ...Ionicons.font,
+};
+
+/** True once saved settings are read and the fonts have loaded, or failed to. */
+export function useAppReady(): boolean {
+  const [fontsLoaded, fontsFailed] = useFonts(FONT_FILES);
+  const [restored, setRestored] = useState(false);
+  useEffect(() => void storesRestored().then(() => setRestored(true)), []);
+  return restored && (fontsLoaded || Boolean(fontsFailed));
+}

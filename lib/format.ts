@@ -1,0 +1,21 @@
+import type { Language } from '@/domain/language';
+
+const LOCALES: Record<Language, string> = { sv: 'sv-SE', en: 'en-GB' };
+
+const numberFormats = (digits: number) => ({
+  sv: new Intl.NumberFormat(LOCALES.sv, { maximumFractionDigits: digits }),
+  en: new Intl.NumberFormat(LOCALES.en, { maximumFractionDigits: digits }),
+});
+const WHOLE = numberFormats(0);
+const TENTHS = numberFormats(1);
+
+export const formatCount = (count: number, language: Language) => WHOLE[language].format(count);
+export const formatDecimal = (value: number, language: Language) => TENTHS[language].format(value);
+
+/** As exact as a walker can use: "35 m", "420 m", "1.3 km", "27 km". */
+export function formatDistance(metres: number, language: Language): string {
+  const step = metres < 100 ? 1 : 10;
+  const rounded = Math.round(metres / step) * step;
+  if (rounded < 1000) return `${rounded} m`;
+  return `${(metres < 10_000 ? formatDecimal : formatCount)(metres / 1000, language)} km`;
+}

@@ -1,0 +1,35 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { LANGUAGES } from '@/domain/language';
+import { useSettings } from '@/stores/settings';
+import { common } from './common';
+import { map } from './map';
+import { place } from './place';
+
+const features = { common, map, place };
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: { [Name in keyof typeof features]: (typeof features)[Name]['en'] } };
+  }
+}
+
+const resources = Object.fromEntries(
+  LANGUAGES.map((language) => {
+    const texts = Object.entries(features).map(([name, feature]) => [name, feature[language]]);
+    return [language, { translation: Object.fromEntries(texts) }];
+  }),
+);
+
+export const i18n = createInstance();
+void i18n.use(initReactI18next).init({
+  resources,
+  lng: useSettings.getState().language,
+  initAsync: false,
+  // React draws every value as text.
+  interpolation: { escapeValue: false },
+});
+
+useSettings.subscribe(({ language }) => {
+  if (language !== i18n.language) void i18n.changeLanguage(language);
+});

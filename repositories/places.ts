@@ -1,0 +1,31 @@
+import { filterParams, type PlaceFilter } from '@/domain/filter';
+import type { Bounds, Point } from '@/domain/geo';
+import { placeSchema } from '@/domain/place';
+import { placePageSchema } from '@/domain/replies';
+import { http } from '@/lib/api';
+
+export interface PlaceListQuery {
+  filter: PlaceFilter;
+  bounds?: Bounds;
+  near?: Point;
+  radiusM?: number;
+  limit?: number;
+}
+
+export async function fetchPlace(id: string, signal?: AbortSignal) {
+  const { data } = await http.get(`/places/${encodeURIComponent(id)}`, { signal });
+  return placeSchema.parse(data);
+}
+
+export async function fetchPlacePage(query: PlaceListQuery, cursor?: string, signal?: AbortSignal) {
+  const { filter, bounds, near, radiusM, limit } = query;
+  const params = { bbox: bounds?.join(','), near: near && `${near.lat},${near.lon}`, radiusM, limit, cursor };
+  const { data } = await http.get('/places', { params: { ...params, ...filterParams(filter) }, signal });
+  return placePageSchema.parse(data);
+}
+
+/** Summaries in the order asked for; unknown ids are left out. */
+export async function fetchPlacesByIds(ids: readonly string[], signal?: AbortSignal) {
+  const { data } = await http.post('/places/lookup', { ids }, { signal });
+  return placePageSchema.parse(data).places;
+}

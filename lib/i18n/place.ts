@@ -1,3 +1,68 @@
 import { defineTexts } from './texts';
 
-export const place = defineTexts({ en: {}, sv: {} });
+export const place = defineTexts({
+  en: {
+    title: 'Place',
+    missing: 'Place not found',
+    withdrawn: 'This record has been withdrawn from the register and is no longer on the map.',
+    dating: {
+      editor: '{{periods}}',
+      stated: '{{periods}} (according to the register)',
+      typical: '{{periods}} (typical for the type)',
+      unknown: 'Period unknown',
+    },
+    visibility: { visible: 'Visible above ground', hidden: 'Not visible above ground', gone: 'No longer there' },
+    description: {
+      title: 'Description',
+      inSwedish: 'Description (in Swedish)',
+      missing: 'The register has no description of this remain.',
+      unchecked: 'The register has not quality-checked this description. It may be incomplete or contain errors.',
+    },
+    facts: {
+      title: 'Facts',
+      type: 'Type',
+      area: 'Area',
+      parish: '{{name}} parish',
+      terrain: 'Terrain',
+      orientation: 'How to find it',
+      tradition: 'Local tradition',
+      assessment: 'Heritage assessment',
+      coordinates: 'Coordinates',
+      number: 'Register number',
+    },
+    sources: 'Sources',
+    linkFailed: 'The link could not be opened. Check that your phone has a browser.',
+  },
+  sv: {
+    title: 'Plats',
+    missing: 'Platsen hittades inte',
+    withdrawn: 'Posten har utgått ur registret och visas inte längre på kartan.',
+    dating: {
+      editor: '{{periods}}',
+      stated: '{{periods}} (enligt registret)',
+      typical: '{{periods}} (typiskt för lämningstypen)',
+      unknown: 'Okänd datering',
+    },
+    visibility: { visible: 'Synlig ovan mark', hidden: 'Inte synlig ovan mark', gone: 'Finns inte kvar' },
+    description: {
+      title: 'Beskrivning',
+      inSwedish: 'Beskrivning (på svenska)',
+      missing: 'Registret har ingen beskrivning av lämningen.',
+      unchecked: 'Beskrivningen är inte kvalitetssäkrad. Den kan vara ofullständig eller innehålla fel.',
+    },
+    facts: {
+      title: 'Fakta',
+      type: 'Lämningstyp',
+      area: 'Område',
+      parish: '{{name}} socken',
+      terrain: 'Terräng',
+      orientation: 'Så hittar du den',
+      tradition: 'Tradition',
+      assessment: 'Antikvarisk bedömning',
+      coordinates: 'Koordinater',
+      number: 'Lämningsnummer',
+    },
+    sources: 'Källor',
+    linkFailed: 'Länken gick inte att öppna. Kontrollera att telefonen har en webbläsare.',
+  },
+});

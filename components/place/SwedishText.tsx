@@ -1,0 +1,13 @@
+import { Txt } from '@/components/ui';
+
+/** iOS reads the first and browsers the second. */
+const SWEDISH = { accessibilityLanguage: 'sv', lang: 'sv' };
+
+/** The register's own words, marked so that a screen reader says them in Swedish. */
+export function SwedishText({ children }: { children: string }) {
+  return (
+    <Txt selectable {...SWEDISH}>
+      {children}
+    </Txt>
+  );
+}

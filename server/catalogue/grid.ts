@@ -1,0 +1,44 @@
+/** A tile is 2³ × 2³ cells, so the cells of zoom z are the grid's level z + 3. */
+export const CELL_LEVELS = 3;
+
+/** The cells of zoom 18. Keys are stored, so changing this changes the catalogue's format. */
+export const FINEST_LEVEL = 21;
+
+const insideWorld = (share: number) => Math.min(Math.max(share, 0), 1 - 2 ** -40);
+
+/** Web Mercator, from 0 at the world's west edge up to 1. */
+export const worldX = (lon: number) => insideWorld(lon / 360 + 0.5);
+
+/** Web Mercator, from 0 at the world's north edge up to 1. */
+export const worldY = (lat: number) => insideWorld(0.5 - Math.asinh(Math.tan((lat * Math.PI) / 180)) / (2 * Math.PI));
+
+export const cellAt = (share: number, level: number) => Math.floor(share * 2 ** level);
+
+/** Interleaves the bits of a cell's column and row, so that the keys within any coarser cell are contiguous. */
+export function mortonKey(column: number, row: number): number {
+  let key = 0;
+  for (let bit = FINEST_LEVEL - 1; bit >= 0; bit--) {
+    key = key * 4 + ((row >> bit) & 1) * 2 + ((column >> bit) & 1);
+  }
+  return key;
+}
+
+function firstAtLeast(keys: Float64Array, key: number): number {
+  let [low, high] = [0, keys.length];
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (keys[middle] < key) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** Positions in the sorted keys, from `start` up to but not including `end`. */
+export type Span = [start: number, end: number];
+
+export function cellSpan(keys: Float64Array, level: number, column: number, row: number): Span {
+  if (Math.min(column, row) < 0 || Math.max(column, row) >= 2 ** level) return [0, 0];
+  const keysPerCell = 4 ** (FINEST_LEVEL - level);
+  const first = mortonKey(column, row) * keysPerCell;
+  return [firstAtLeast(keys, first), firstAtLeast(keys, first + keysPerCell)];
+}

@@ -1,0 +1,31 @@
+import vtPbf from 'vt-pbf';
+import type { PlaceFilter } from '@/domain/filter';
+import type { Bounds } from '@/domain/geo';
+import { PLACE_LAYER, type PlacePointProperties } from '@/domain/tiles';
+import { clusterTile, TILE_EXTENT, type Cluster, type TileAddress } from './clusters';
+import { classesMatching } from './pointIndex';
+import type { Snapshot } from './snapshot';
+
+const POINT = 1;
+const STEPS_PER_DEGREE = 1e6;
+
+/** Rounded outwards, so that a list of that box holds every member. */
+function boundsText([west, south, east, north]: Bounds): string {
+  const down = (degrees: number) => Math.ceil(degrees * STEPS_PER_DEGREE - 1) / STEPS_PER_DEGREE;
+  const up = (degrees: number) => Math.floor(degrees * STEPS_PER_DEGREE + 1) / STEPS_PER_DEGREE;
+  return [down(west), down(south), up(east), up(north)].join(',');
+}
+
+function properties(snapshot: Snapshot, { count, pin, bounds, position }: Cluster): PlacePointProperties {
+  return count === 1 ? { count, pin, id: snapshot.idAt(position) } : { count, pin, bounds: boundsText(bounds) };
+}
+
+export function encodeTile(snapshot: Snapshot, address: TileAddress, filter: PlaceFilter): Buffer {
+  const clusters = clusterTile(snapshot.index, classesMatching(snapshot.index, filter), address);
+  const features = clusters.map((cluster) => ({
+    type: POINT,
+    geometry: [cluster.spot],
+    tags: properties(snapshot, cluster),
+  }));
+  return Buffer.from(vtPbf.fromGeojsonVt({ [PLACE_LAYER]: { features } }, { version: 2, extent: TILE_EXTENT }));
+}

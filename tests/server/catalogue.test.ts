@@ -1,0 +1,171 @@
+import { readdirSync, writeFileSync } from 'node:fs';
+import { VectorTile } from '@mapbox/vector-tile';
+import fc from 'fast-check';
+import { PbfReader } from 'pbf';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { boundsContain, distanceM } from '@/domain/geo';
+import { PIN_SPACING_PX } from '@/domain/tiles';
+import { beginCatalogue } from '@/server/catalogue/builder';
+import { cataloguePath, loadedSources } from '@/server/catalogue/file';
+import { cellAt, worldX, worldY } from '@/server/catalogue/grid';
+import { scratchFolder } from '../support/scratch';
+import { openServer, serverForTest } from '../support/server';
+
+const remain = (id, lat, lon, typeName = 'Fornborg', visibility = 'visible') => ({
+  id: `r-${id}`,
+  lat,
+  lon,
+  visibility,
+  facts: { typeName },
+});
+
+const step = fc.noBias(fc.integer({ min: 0, max: 100_000 }));
+const scattered = fc
+  .sample(fc.tuple(step, step), 300)
+  .map(([north, east], at) =>
+    remain(
+      at,
+      59.7 + north / 2e6,
+      17.9 + east / 1e6,
+      at % 3 ? 'Runristning' : 'Fornborg',
+      at % 10 ? 'visible' : 'gone',
+    ),
+  );
+const lonely = remain('lonely', 63.1234, 14.5678);
+const records = [...scattered, remain('twin-a', 59.72, 17.93), remain('twin-b', 59.72, 17.93), lonely];
+const shown = records.filter(({ visibility }) => visibility !== 'gone');
+const ids = (places) => places.map(({ id }) => id).sort();
+
+function write(dataDir, remains) {
+  const builder = beginCatalogue(dataDir);
+  remains.forEach(builder.add);
+  builder.commit(['test']);
+}
+
+let server;
+beforeAll(async () => {
+  const DATA_DIR = scratchFolder();
+  write(DATA_DIR, records);
+  server = await openServer({ DATA_DIR });
+});
+afterAll(() => server.close());
+
+async function allPages(query) {
+  const places = [];
+  for (let cursor = ''; cursor !== null;) {
+    const page = (await server.inject(`/places?${query}&limit=7&cursor=${cursor}`)).json();
+    places.push(...page.places);
+    cursor = page.nextCursor;
+    if (cursor === null) expect(page.total).toBe(places.length);
+  }
+  return places;
+}
+
+/** Every point of a zoom, in pixels from the world's corner. */
+async function pointsAt(z, query = '') {
+  const tiles = new Set(records.map(({ lat, lon }) => `${cellAt(worldX(lon), z)}/${cellAt(worldY(lat), z)}`));
+  const points = [];
+  for (const tile of tiles) {
+    const [column, row] = tile.split('/').map(Number);
+    const reply = await server.inject(`/tiles/places/${z}/${tile}.mvt?${query}`);
+    expect(reply.statusCode).toBe(200);
+    const layer = new VectorTile(new PbfReader(reply.rawPayload)).layers.places;
+    for (let at = 0; at < (layer?.length ?? 0); at++) {
+      const feature = layer.feature(at);
+      const [[{ x, y }]] = feature.loadGeometry();
+      const [lon, lat] = feature.toGeoJSON(column, row, z).geometry.coordinates;
+      points.push({ ...feature.properties, lat, lon, x: column * 512 + x / 8, y: row * 512 + y / 8 });
+    }
+  }
+  return points;
+}
+
+describe('lists', () => {
+  it('pages through a box, leaving out what is gone', async () => {
+    const box = [17.92, 59.71, 17.97, 59.74];
+    expect(ids(await allPages(`bbox=${box}`))).toEqual(ids(shown.filter((place) => boundsContain(box, place))));
+  });
+
+  it('pages through a circle, nearest first', async () => {
+    const places = await allPages('near=59.72,17.93&radiusM=1500');
+    const distances = places.map((place) => place.distanceM);
+    expect(ids(places)).toEqual(ids(shown.filter((place) => distanceM({ lat: 59.72, lon: 17.93 }, place) <= 1500)));
+    expect(distances).toEqual([...distances].sort((a, b) => a - b));
+  });
+
+  it('gives one whole place, or 404', async () => {
+    expect((await server.inject('/places/r-lonely')).json()).toMatchObject({ register: { typeName: 'Fornborg' } });
+    expect((await server.inject('/places/r-nothing')).statusCode).toBe(404);
+  });
+});
+
+describe('tiles', () => {
+  it.each([0, 5, 9, 11, 12, 13, 15, 18])('count each place once and keep points apart at zoom %i', async (z) => {
+    const points = await pointsAt(z);
+    expect(points.reduce((sum, { count }) => sum + count, 0)).toBe(shown.length);
+    const gaps = points.flatMap((a, at) => points.slice(0, at).map((b) => Math.hypot(a.x - b.x, a.y - b.y)));
+    expect(gaps.filter((gap) => gap < PIN_SPACING_PX)).toEqual([]);
+  });
+
+  it('put an uncrowded pin on its remain', async () => {
+    const pin = (await pointsAt(14)).find(({ id }) => id === lonely.id);
+    expect(distanceM(pin, lonely)).toBeLessThan(1);
+  });
+
+  it('give a cluster bounds that list its members', async () => {
+    const { bounds } = (await pointsAt(18)).find(({ count }) => count === 2);
+    expect(ids(await allPages(`bbox=${bounds}`))).toEqual(['r-twin-a', 'r-twin-b']);
+  });
+
+  it('are filtered', async () => {
+    const forts = shown.filter(({ facts }) => facts.typeName === 'Fornborg');
+    expect(await pointsAt(0, 'themes=forts&v=1')).toMatchObject([{ count: forts.length, pin: 'fort' }]);
+  });
+});
+
+it.each([
+  ['/places?bbox=1,2,3', 'bbox'],
+  ['/places?bbox=18,59,17,60', 'bbox'],
+  ['/places?near=91,17', 'near'],
+  ['/places?near=,', 'near'],
+  ['/places?radiusM=5', 'radiusM'],
+  ['/places?limit=501', 'limit'],
+  ['/places?cursor=x', 'cursor'],
+  ['/places?cursor=0ld_0_1', 'changed'],
+  ['/places?q=broborg', 'not supported'],
+  ['/places?types=nothing', 'types'],
+  ['/tiles/places/0/0/0.mvt?periods=jurassic', 'periods'],
+  ['/tiles/places/19/0/0.mvt', 'z'],
+  ['/tiles/places/1/2/0.mvt', 'x and y'],
+])('refuses %s', async (url, cause) => {
+  const reply = await server.inject(url);
+  expect([reply.statusCode, reply.json().message]).toEqual([400, expect.stringContaining(cause)]);
+});
+
+it('describes its routes', async () => {
+  const { paths } = (await server.inject('/openapi.json')).json();
+  expect(paths['/places'].get.parameters.map(({ name }) => name)).toContain('bbox');
+});
+
+describe('the file', () => {
+  it('is noticed when swapped, which ends old ETags', async () => {
+    const DATA_DIR = scratchFolder();
+    writeFileSync(cataloguePath(DATA_DIR), 'A damaged file counts as no catalogue.');
+    const running = await serverForTest({ DATA_DIR });
+    const url = '/tiles/places/0/0/0.mvt';
+    const headers = { 'if-none-match': (await running.inject(url)).headers.etag };
+    expect((await running.inject({ url, headers })).statusCode).toBe(304);
+    write(DATA_DIR, [lonely]);
+    expect((await running.inject('/health')).json()).toMatchObject({ remains: 1, importing: false });
+    expect((await running.inject({ url, headers })).statusCode).toBe(200);
+  });
+
+  it('is untouched by an aborted build', () => {
+    const dataDir = scratchFolder();
+    write(dataDir, [lonely]);
+    const builder = beginCatalogue(dataDir);
+    expect([builder.add(lonely), builder.add(lonely)]).toEqual([true, false]);
+    builder.abort();
+    expect([loadedSources(dataDir), readdirSync(dataDir)]).toEqual([['test'], ['catalogue.sqlite']]);
+  });
+});

@@ -1,6 +1,6 @@
 import type { PinKind } from '../domain/themes';
 
-/** The one list of colours. Tailwind, the map style and the console all read it. */
+/** The one list of colours. Tailwind and the map style both read it. */
 export const palette = {
   parchment: '#F0E6D2',
   panel: '#E2D1B2',
@@ -21,6 +21,8 @@ export const palette = {
   gold: '#A68B5B',
   /** Accent, never for text. */
   sage: '#B7C9A6',
+  /** The user's own position, in the blue that every map uses for it. */
+  here: '#1A6FD4',
   alert: '#9E2B25',
   blush: '#F8E4DF',
   scrim: 'rgba(47, 37, 26, 0.45)',

@@ -1,5 +1,5 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { fetchPlace, fetchPlacePage, fetchPlacesByIds, type PlaceListQuery } from '@/repositories/places';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { fetchPlace, fetchPlacePage, type PlaceListQuery } from '@/repositories/places';
 
 export function usePlace(id: string | undefined) {
   return useQuery({
@@ -18,13 +18,5 @@ export function usePlaceList(query: PlaceListQuery | undefined) {
     getNextPageParam: (page) => page.nextCursor ?? undefined,
     select: ({ pages }) => ({ places: pages.flatMap((page) => page.places), total: pages[0].total }),
     enabled: query !== undefined,
-  });
-}
-
-export function usePlacesByIds(ids: readonly string[]) {
-  return useQuery({
-    queryKey: ['places', 'byIds', ids],
-    queryFn: ({ signal }) => fetchPlacesByIds(ids, signal),
-    placeholderData: keepPreviousData,
   });
 }

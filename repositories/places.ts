@@ -23,9 +23,3 @@ export async function fetchPlacePage(query: PlaceListQuery, cursor?: string, sig
   const { data } = await http.get('/places', { params: { ...params, ...filterParams(filter) }, signal });
   return placePageSchema.parse(data);
 }
-
-/** Summaries in the order asked for; unknown ids are left out. */
-export async function fetchPlacesByIds(ids: readonly string[], signal?: AbortSignal) {
-  const { data } = await http.post('/places/lookup', { ids }, { signal });
-  return placePageSchema.parse(data).places;
-}

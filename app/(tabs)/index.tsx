@@ -1,11 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { LoadingState, Screen } from '@/components/ui';
+import { MapHeaderActions } from '@/components/map/MapHeaderActions';
+import { RemainsMap } from '@/components/map/RemainsMap';
+import { FailureState, LoadingState, Screen } from '@/components/ui';
+import { useMapAssets } from '@/hooks/useMapAssets';
 
 export default function MapTab() {
   const { t } = useTranslation();
+  const { data: assets, error, refetch } = useMapAssets();
   return (
-    <Screen title={t('common.tabs.map')} layout="full">
-      <LoadingState />
+    <Screen title={t('common.appName')} layout="full" actions={<MapHeaderActions />}>
+      {assets ? (
+        <RemainsMap assets={assets} />
+      ) : error ? (
+        <FailureState error={error} onRetry={refetch} />
+      ) : (
+        <LoadingState />
+      )}
     </Screen>
   );
 }

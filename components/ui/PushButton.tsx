@@ -8,7 +8,7 @@ const KINDS = {
   main: { box: 'border-olive bg-olive', tone: 'paper' },
   second: { box: 'border-sand bg-paper', tone: 'moss' },
   danger: { box: 'border-alert bg-paper', tone: 'alert' },
-  quiet: { box: 'border-transparent', tone: 'umber' },
+  quiet: { box: 'border-transparent', tone: 'bark' },
 } as const;
 
 interface Props extends PressableProps {

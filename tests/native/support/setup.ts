@@ -5,5 +5,14 @@ import { jest } from '@jest/globals';
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+
+// MapLibre's JavaScript stays real; only its native modules are stand-ins, whose methods appear on first use.
+const registry = require('react-native/Libraries/TurboModule/TurboModuleRegistry');
+const realModule = registry.getEnforcing;
+const standIns = {};
+const standIn = () => new Proxy({}, { get: (methods, name) => (methods[name] ??= jest.fn(() => ({ remove() {} }))) });
+registry.getEnforcing = (name) => (name.startsWith('MLRN') ? (standIns[name] ??= standIn()) : realModule(name));
+
+// React Native's own mock resolves every image to nothing.
+require('react-native').Image.resolveAssetSource = () => ({ uri: 'asset', scale: 1 });

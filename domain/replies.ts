@@ -11,7 +11,7 @@ export const healthSchema = z.object({
   status: z.literal('ok'),
   remains: z.int(),
   importing: z.boolean(),
-  /** Changes with every import and every edit of content. */
+  /** Changes with every import. */
   version: z.string(),
 });
 export type Health = z.infer<typeof healthSchema>;

@@ -1,11 +1,12 @@
 import { fontsStep } from './build/fonts';
 import { iconsStep } from './build/icons';
 import { mapAssetsStep } from './build/mapAssets';
+import { pinsStep } from './build/pins';
 import { serverStep } from './build/server';
 import { buildIfStale } from './build/step';
 import { webStep } from './build/web';
 
-const STEPS = [fontsStep, iconsStep, mapAssetsStep, serverStep, webStep];
+const STEPS = [fontsStep, iconsStep, pinsStep, mapAssetsStep, serverStep, webStep];
 
 async function buildNamed(names: string[]) {
   const unknown = names.find((name) => !STEPS.some((step) => step.name === name));

@@ -16,7 +16,6 @@ export async function askLocationPermission(): Promise<LocationPermission> {
 /** Reports positions until the returned function is called. */
 export function watchFixes(onFix: (fix: Fix) => void): () => void {
   const watching = Location.watchPositionAsync(
-    // No distance interval: someone standing still at a stone needs fresh fixes to check in.
     { accuracy: Location.Accuracy.Highest, timeInterval: 2000, distanceInterval: 0 },
     ({ coords, timestamp }) =>
       onFix({ lat: coords.latitude, lon: coords.longitude, accuracyM: coords.accuracy ?? Infinity, at: timestamp }),

@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { fontsStep } from './fonts';
 import { iconsStep } from './icons';
 import { mapAssetsStep } from './mapAssets';
+import { pinsStep } from './pins';
 import { precompress } from './precompress';
 import type { BuildStep } from './step';
 
@@ -11,7 +12,7 @@ const CONFIGS = ['app.config.ts', 'babel.config.js', 'metro.config.js', 'tailwin
 export const webStep: BuildStep = {
   name: 'web',
   inputs: [...SOURCES, ...CONFIGS, 'scripts/build'],
-  needs: [fontsStep, iconsStep, mapAssetsStep],
+  needs: [fontsStep, iconsStep, pinsStep, mapAssetsStep],
   output: 'dist/web',
   async run(output) {
     execFileSync(process.execPath, ['node_modules/expo/bin/cli', 'export', '--platform=web', '--output-dir', output], {

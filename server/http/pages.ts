@@ -9,32 +9,23 @@ const HASHED = /[.-][0-9a-f]{32}(@\dx)?\./;
 const CONTENT_POLICY =
   "script-src 'self'; worker-src 'self' blob:; object-src 'none'; base-uri 'self'; frame-ancestors 'none'";
 
-/** Serves the web build of the app at / and the editors' console at /console. */
+/** Serves the web build of the app. */
 export async function mountPages(api: Api): Promise<void> {
-  const sites = { '/': packagePath('dist/web'), '/console/': packagePath('dist/console') };
+  await api.register(fastifyStatic, {
+    root: packagePath('dist/web'),
+    preCompressed: true,
+    cacheControl: false,
+    suppressWarning: true,
+    setHeaders(reply, file) {
+      reply.header('cache-control', HASHED.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache');
+      if (file.includes('.html')) reply.header('content-security-policy', CONTENT_POLICY);
+    },
+  });
 
-  for (const [prefix, root] of Object.entries(sites)) {
-    await api.register(fastifyStatic, {
-      root,
-      prefix,
-      preCompressed: true,
-      cacheControl: false,
-      suppressWarning: true,
-      decorateReply: prefix === '/',
-      setHeaders(reply, file) {
-        reply.header('cache-control', HASHED.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache');
-        if (file.includes('.html')) reply.header('content-security-policy', CONTENT_POLICY);
-      },
-    });
-  }
-
-  // Both sites route in the browser, so any page address gets its site's shell.
+  // The app routes in the browser, so any page address gets its shell.
   api.setNotFoundHandler((request, reply) => {
-    const [pathname] = request.url.split('?');
-    const wantsPage =
-      request.method === 'GET' &&
-      (request.headers.accept?.includes('text/html') || /^\/(console$|place\/)/.test(pathname));
-    if (!wantsPage) throw new Refusal(404, 'not_found', `There is no ${request.method} route at that path.`);
-    return reply.sendFile('index.html', /^\/console(\/|$)/.test(pathname) ? sites['/console/'] : sites['/']);
+    const wantsPage = request.headers.accept?.includes('text/html') || request.url.startsWith('/place/');
+    if (request.method === 'GET' && wantsPage) return reply.sendFile('index.html');
+    throw new Refusal(404, 'not_found', `There is no ${request.method} route at that path.`);
   });
 }

@@ -1,0 +1,45 @@
+import { KNOWN } from '../support/register';
+import { expect, expectAccessible, standAt, test } from './support/fixtures';
+import { card, mapSettled, openMapAt, savedView } from './support/map';
+import { drag, pinch, tap } from './support/touch';
+
+test('check 2: without location, a tapped pin opens its card and there is no locate button', async ({ page }) => {
+  const pin = await openMapAt(page, KNOWN.broborg, 15);
+  await tap(page, { x: pin.x + 19, y: pin.y });
+  await expect(card(page)).toContainText('Broborg');
+  await expect(page.getByRole('button', { name: 'Locate me' })).toHaveCount(0);
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Read more' }).click();
+  await expect(page.getByText(/95x85 m/)).toBeVisible();
+  await expect(page).toHaveURL(`/place/${KNOWN.broborg.id}`);
+});
+
+test('check 3: a long press, a pinch and a drag across a pin open no card', async ({ page }) => {
+  const pin = await openMapAt(page, KNOWN.broborg, 15);
+  await tap(page, pin, 300);
+  await pinch(page, pin, 20, 60);
+  await mapSettled(page);
+  await drag(page, pin, { x: pin.x, y: pin.y + 80 }, 200);
+  await expect.poll(async () => (await savedView(page)).center[1]).toBeGreaterThan(KNOWN.broborg.lat + 0.00005);
+  await mapSettled(page);
+  await expect(card(page)).toHaveCount(0);
+});
+
+test('check 12: a place opens by its link, and its source opens in the browser', async ({ page, context }) => {
+  // The link is caught before it leaves the page, so the register is never called.
+  await context.addInitScript(() => (window.open = (url) => void (window.opened = String(url))));
+  await page.goto(`/place/${KNOWN.broborg.id}`);
+  await page.getByRole('link', { name: /Kulturmiljöregister/ }).click();
+  const address = `https://pub.raa.se/visa/objekt/lamning/${KNOWN.broborg.id.slice(2)}`;
+  await expect.poll(() => page.evaluate(() => window.opened)).toBe(address);
+});
+
+test('locate me moves the map, which reopens there', async ({ page }) => {
+  await standAt(page, KNOWN.broborg);
+  await page.goto('/');
+  await mapSettled(page);
+  await page.getByRole('button', { name: 'Locate me' }).click();
+  await expect.poll(async () => (await savedView(page).catch(() => undefined))?.zoom).toBe(14);
+  await tap(page, await openMapAt(page, KNOWN.runeStone, 5));
+  await expect(card(page)).toContainText('Broborg');
+});

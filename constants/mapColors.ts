@@ -1,0 +1,11 @@
+import { palette } from './palette';
+
+/** The background map: quiet enough for pins to stand out. */
+export const mapColors = {
+  land: palette.parchment,
+  water: '#B9CDCB',
+  border: palette.gold,
+  townDot: palette.muted,
+  townName: palette.bark,
+  townHalo: palette.parchment,
+} as const;

@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Banner, PushButton } from '@/components/ui';
+import { requestLocation, useLocationState } from '@/stores/location';
+import { notify } from '@/stores/notices';
+
+async function askForPosition() {
+  if ((await requestLocation()) !== 'granted') notify('nearby.refused', { tone: 'problem' });
+}
+
+const chooseTown = () => router.push('/find?for=origin');
+
+/** Stands in for a missing position: offers a town, or names the chosen one. */
+export function OriginBanner({ town }: { town?: string }) {
+  const { t } = useTranslation();
+  const granted = useLocationState(({ permission }) => permission === 'granted');
+  const locate = !granted && (
+    <PushButton kind="second" icon="locate" label={t('nearby.useMyPosition')} onPress={() => void askForPosition()} />
+  );
+  if (town) {
+    return (
+      <Banner icon="location-outline" text={t('nearby.fromTown', { town })}>
+        <PushButton kind="second" label={t('nearby.changeTown')} onPress={chooseTown} />
+        {locate}
+      </Banner>
+    );
+  }
+  const state = granted ? 'locating' : 'noPosition';
+  return (
+    <Banner icon="location-outline" title={t(`nearby.${state}.title`)} text={t(`nearby.${state}.hint`)}>
+      <PushButton icon="search" label={t('nearby.chooseTown')} onPress={chooseTown} />
+      {locate}
+      <PushButton kind="second" icon="map-outline" label={t('nearby.openMap')} onPress={() => router.navigate('/')} />
+    </Banner>
+  );
+}

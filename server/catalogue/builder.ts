@@ -2,10 +2,13 @@ import { randomBytes } from 'node:crypto';
 import { closeSync, fsyncSync, mkdirSync, openSync, readdirSync, renameSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
+import type { Place } from '@/domain/place';
 import type { RemainRecord } from '@/domain/remains/record';
 import { remainToPlace } from '@/domain/remains/toPlace';
+import { areaCollector } from './areas';
 import { CATALOGUE_FORMAT, CATALOGUE_TABLES, cataloguePath, writePart, type CatalogueManifest } from './file';
 import { buildIndex, writeIndex, type IndexEntry, type RemainClass } from './pointIndex';
+import { textWriter } from './textIndex';
 
 export interface CatalogueBuilder {
   /** False when that id has already been added. */
@@ -52,12 +55,13 @@ export function beginCatalogue(dataDir: string): CatalogueBuilder {
     BEGIN;
   `);
   const insert = db.prepare('INSERT INTO remains (id, record) VALUES (?, ?) ON CONFLICT (id) DO NOTHING');
+  const writeText = textWriter(db);
+  const areas = areaCollector();
   const entries: IndexEntry[] = [];
   const classes: RemainClass[] = [];
   const classIds = new Map<string, number>();
 
-  function classIdOf(record: RemainRecord): number {
-    const { periods, themes, remainTypeCode, visibility, pin } = remainToPlace(record);
+  function classIdOf({ periods, themes, remainTypeCode, visibility, pin }: Place): number {
     const traits = { periods, themes, remainTypeCode, visibility, pin };
     const name = JSON.stringify(traits);
     const classId = classIds.get(name) ?? classes.push(traits) - 1;
@@ -69,11 +73,16 @@ export function beginCatalogue(dataDir: string): CatalogueBuilder {
     add(record) {
       const { changes, lastInsertRowid } = insert.run(record.id, JSON.stringify(record));
       if (changes === 0) return false;
-      entries.push({ row: Number(lastInsertRowid), lat: record.lat, lon: record.lon, classId: classIdOf(record) });
+      const row = Number(lastInsertRowid);
+      const place = remainToPlace(record);
+      entries.push({ row, lat: record.lat, lon: record.lon, classId: classIdOf(place) });
+      writeText(row, place);
+      areas.add(record);
       return true;
     },
     commit(sources) {
       writeIndex(db, buildIndex(entries, classes));
+      writePart(db, 'areas', Buffer.from(JSON.stringify(areas.all())));
       writePart(db, 'manifest', Buffer.from(JSON.stringify({ version, sources } satisfies CatalogueManifest)));
       db.exec('COMMIT').close();
       flushToDisk(draft);

@@ -1,5 +1,6 @@
 import type { PlaceFilter } from '@/domain/filter';
 import { boundsContain, distanceM, EARTH_RADIUS_M, type Bounds, type Point } from '@/domain/geo';
+import type { PlaceSummary } from '@/domain/place';
 import type { PlacePage } from '@/domain/replies';
 import { Refusal } from '../http/refusal';
 import { cellAt, cellSpan, FINEST_LEVEL, worldX, worldY, type Span } from './grid';
@@ -15,7 +16,7 @@ export interface ListQuery extends PlaceFilter {
 }
 
 /** Lists run by distance, which is 0 without `near`, and then by position in the index. */
-interface Hit {
+export interface Hit {
   distance: number;
   position: number;
 }
@@ -57,7 +58,7 @@ function readCursor(cursor: string, version: string): Hit {
 }
 
 /** Keeps the first `size` of the hits that it is offered, without holding or sorting them all. */
-function shortlist(size: number) {
+export function shortlist(size: number) {
   let kept: Hit[] = [];
   let last: Hit | undefined;
   const first = () => kept.sort(inOrder).slice(0, size);
@@ -71,6 +72,11 @@ function shortlist(size: number) {
     },
   };
 }
+
+export const placeOfHit = (snapshot: Snapshot, { position, distance }: Hit, near?: Point): PlaceSummary => ({
+  ...snapshot.placeAt(position),
+  ...(near && { distanceM: Math.round(distance * 10) / 10 }),
+});
 
 export function listPlaces(snapshot: Snapshot, query: ListQuery): PlacePage {
   const { index, version } = snapshot;
@@ -95,10 +101,7 @@ export function listPlaces(snapshot: Snapshot, query: ListQuery): PlacePage {
   const found = hits.first();
   const page = found.slice(0, limit);
   return {
-    places: page.map(({ position, distance }) => ({
-      ...snapshot.placeAt(position),
-      ...(near && { distanceM: Math.round(distance * 10) / 10 }),
-    })),
+    places: page.map((hit) => placeOfHit(snapshot, hit, near)),
     total,
     nextCursor: found.length > limit ? `${version}_${page[limit - 1].distance}_${page[limit - 1].position}` : null,
   };

@@ -4,14 +4,17 @@ import { z } from 'zod';
 import { filterParams, type PlaceFilter } from '@/domain/filter';
 import { placeIdSchema, placeSchema } from '@/domain/place';
 import { REMAIN_TYPES } from '@/domain/remains/types';
-import { healthSchema, placePageSchema, problemSchema } from '@/domain/replies';
+import { filterCountsSchema, healthSchema, placePageSchema, problemSchema, searchReplySchema } from '@/domain/replies';
 import { version as release } from '@/package.json';
 import type { Api } from '../http/api';
 import { Refusal } from '../http/refusal';
+import { countPlaces } from './counts';
 import { listPlaces } from './listing';
-import { listQuerySchema, tileAddressSchema, tileQuerySchema } from './queries';
+import { filterQuerySchema, listQuerySchema, searchQuerySchema, tileAddressSchema, tileQuerySchema } from './queries';
+import { searchCatalogue } from './search';
 import { followCatalogue, type Snapshot } from './snapshot';
 import { encodeTile } from './tile';
+import { readMapTowns, type TownEntry } from './towns';
 
 export interface CatalogueService {
   /** Set by whoever imports in this process, and shown by /health. */
@@ -58,6 +61,26 @@ function serveTiles(api: Api, current: () => Snapshot): void {
   );
 }
 
+function serveSearch(api: Api, current: () => Snapshot): void {
+  let mapTowns: TownEntry[] | undefined;
+  api.get(
+    '/search',
+    {
+      schema: {
+        summary: 'Places, towns and types that the words name',
+        querystring: searchQuerySchema,
+        response: { 200: searchReplySchema, 400: problemSchema },
+      },
+    },
+    ({ query }) => {
+      const snapshot = current();
+      refuseUnknownTypes(snapshot, query);
+      mapTowns ??= readMapTowns();
+      return searchCatalogue(snapshot, mapTowns, query);
+    },
+  );
+}
+
 export async function mountCatalogue(api: Api): Promise<void> {
   const { current, close } = followCatalogue(api.settings.DATA_DIR);
   api.decorate('catalogue', { importing: false, reload: () => void current() });
@@ -87,6 +110,22 @@ export async function mountCatalogue(api: Api): Promise<void> {
   );
 
   api.get(
+    '/places/counts',
+    {
+      schema: {
+        summary: 'How many places a filter and each of its choices match',
+        querystring: filterQuerySchema,
+        response: { 200: filterCountsSchema, 400: problemSchema },
+      },
+    },
+    ({ query }) => {
+      const snapshot = current();
+      refuseUnknownTypes(snapshot, query);
+      return countPlaces(snapshot.index, query);
+    },
+  );
+
+  api.get(
     '/places/:id',
     {
       schema: {
@@ -102,5 +141,6 @@ export async function mountCatalogue(api: Api): Promise<void> {
     },
   );
 
+  serveSearch(api, current);
   serveTiles(api, current);
 }

@@ -4,6 +4,7 @@ import { latitudeSchema, longitudeSchema } from '@/domain/geo';
 import { PLACE_TILE_MAX_ZOOM } from '@/domain/tiles';
 
 const MAX_PAGE_SIZE = 500;
+const MAX_SEARCH_LENGTH = 200;
 
 const blankAsAbsent = <T extends z.ZodType>(schema: T) =>
   z.preprocess((value) => (value === '' ? undefined : value), schema);
@@ -46,7 +47,7 @@ export const listQuerySchema = filterQuerySchema
     bbox: bboxSchema.optional().describe('west,south,east,north'),
     near: nearSchema.optional().describe('lat,lon'),
     radiusM: blankAsAbsent(z.coerce.number().positive().optional()),
-    q: z.string().max(0, 'text search is not supported yet; use bbox or near, and filters').optional(),
+    q: z.string().max(0, 'text search is not supported here; use /search').optional(),
     limit: blankAsAbsent(z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(50)),
     cursor: z.string().optional(),
   })
@@ -54,6 +55,11 @@ export const listQuerySchema = filterQuerySchema
     path: ['radiusM'],
     error: 'needs near=lat,lon',
   });
+
+export const searchQuerySchema = filterQuerySchema.extend({
+  q: z.string().max(MAX_SEARCH_LENGTH, `must be at most ${MAX_SEARCH_LENGTH} characters`),
+  near: blankAsAbsent(nearSchema.optional()).describe('lat,lon'),
+});
 
 export const tileQuerySchema = filterQuerySchema.extend({
   v: z.string().optional().describe('Ignored. A new value makes a map fetch its tiles again.'),

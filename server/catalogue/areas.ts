@@ -1,0 +1,27 @@
+import type { RemainRecord } from '@/domain/remains/record';
+import { firstArea } from '@/domain/remains/title';
+import type { Town } from '@/domain/replies';
+
+/** Gathers the municipalities and parishes that remains lie in, each placed at the mean of its remains. */
+export function areaCollector() {
+  const areas = new Map<string, { town: Town; count: number }>();
+
+  function include(town: Town): void {
+    if (!town.name) return;
+    const key = [town.kind, town.name, town.municipality].join('|');
+    const area = areas.get(key) ?? { town, count: 0 };
+    area.count++;
+    area.town.lat += (town.lat - area.town.lat) / area.count;
+    area.town.lon += (town.lon - area.town.lon) / area.count;
+    areas.set(key, area);
+  }
+
+  return {
+    add({ lat, lon, facts }: RemainRecord): void {
+      const municipality = firstArea(facts.municipality);
+      include({ kind: 'municipality', name: municipality, lat, lon });
+      include({ kind: 'parish', name: firstArea(facts.parish), municipality: municipality || undefined, lat, lon });
+    },
+    all: (): Town[] => [...areas.values()].map(({ town }) => town),
+  };
+}

@@ -1,0 +1,46 @@
+import { KNOWN } from '../support/register';
+import { expect, expectAccessible, standAt, test } from './support/fixtures';
+import { card, mapSettled, openMapAt } from './support/map';
+import { tap } from './support/touch';
+
+test('check 1: without location, a chosen town gives places with distances', async ({ page }) => {
+  await page.goto('/nearby');
+  await page.getByRole('button', { name: 'Choose a town' }).click();
+  await page.getByRole('textbox', { name: 'Search' }).fill('tanum');
+  const town = page.getByRole('button').filter({ has: page.getByText('Tanum', { exact: true }) });
+  await expect(town.first()).toBeVisible();
+  await expectAccessible(page);
+  await town.first().click();
+  await expect(page.getByText('Distances from Tanum')).toBeVisible();
+  await expect(page.getByRole('button', { name: /Rock art/ })).toContainText(/\d k?m/);
+});
+
+test('check 4: a theme and a period narrow Nearby and the map, also after a restart', async ({ page }) => {
+  const fort = page.getByRole('button', { name: /Broborg/ });
+  await standAt(page, KNOWN.broborg);
+  await page.goto('/nearby');
+  await expect(fort).toBeVisible();
+  await page.getByRole('button', { name: 'Filters' }).click();
+  await page.getByRole('group', { name: 'Theme' }).getByRole('checkbox', { name: 'Rune stones' }).click();
+  await page.getByRole('checkbox', { name: 'Viking Age' }).click();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Show 1 place' }).click();
+  await expect(fort).toHaveCount(0);
+
+  await page.reload();
+  await expect(page.getByText('Places within 5 km: 1', { exact: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: /Rune stones/ })).toBeVisible();
+
+  const spot = await openMapAt(page, KNOWN.broborg, 15);
+  await expect(page.getByRole('button', { name: 'Filters (2)' })).toBeVisible();
+  await tap(page, spot);
+  await mapSettled(page);
+  await expect(card(page)).toHaveCount(0);
+});
+
+test('a typed name finds its place', async ({ page }) => {
+  await page.goto('/find');
+  await page.getByRole('textbox', { name: 'Search' }).fill('brob');
+  await page.getByRole('button', { name: /Broborg/ }).click();
+  await expect(page).toHaveURL(`/place/${KNOWN.broborg.id}`);
+});

@@ -42,17 +42,3 @@ export function compassPoint(bearing: number): CompassPoint {
 export function boundsContain([west, south, east, north]: Bounds, { lat, lon }: Point): boolean {
   return lon >= west && lon <= east && lat >= south && lat <= north;
 }
-
-/** The smallest box around the points; undefined when there are none. */
-export function boundsAround(points: readonly Point[]): Bounds | undefined {
-  if (points.length === 0) return undefined;
-  return points.reduce<Bounds>(
-    ([west, south, east, north], { lat, lon }) => [
-      Math.min(west, lon),
-      Math.min(south, lat),
-      Math.max(east, lon),
-      Math.max(north, lat),
-    ],
-    [Infinity, Infinity, -Infinity, -Infinity],
-  );
-}

@@ -21,11 +21,3 @@ export const PERIOD_YEARS: Record<Period, { from: number; to: number }> = {
   '1800-1900': { from: 1800, to: 1900 },
   '1900-': { from: 1900, to: Infinity },
 };
-
-/** Every period that the years overlap. A span that ends on a period's first year stays out of it. */
-export function periodsForYears(yearFrom: number, yearTo: number = yearFrom): Period[] {
-  return PERIODS.filter((period) => {
-    const { from, to } = PERIOD_YEARS[period];
-    return yearFrom < to && (yearTo > from || yearFrom >= from);
-  });
-}

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { latitudeSchema, longitudeSchema } from './geo';
 import { PERIODS } from './periods';
-import { placeSchema, placeSummarySchema } from './place';
+import { placeSummarySchema } from './place';
 import { THEMES } from './themes';
 
 export const problemSchema = z.object({ code: z.string(), message: z.string() });
@@ -21,10 +21,6 @@ const pageOf = <T extends z.ZodType>(place: T) =>
 
 export const placePageSchema = pageOf(placeSummarySchema);
 export type PlacePage = z.infer<typeof placePageSchema>;
-
-/** Whole places, for an area that is saved on the phone. */
-export const fullPlacePageSchema = pageOf(placeSchema);
-export type FullPlacePage = z.infer<typeof fullPlacePageSchema>;
 
 export const townSchema = z.object({
   name: z.string(),
@@ -63,11 +59,3 @@ export const filterCountsSchema = z.object({
   undatedHidden: z.int(),
 });
 export type FilterCounts = z.infer<typeof filterCountsSchema>;
-
-export const coverageSchema = z.object({
-  /** Whether any imported area reaches the box that was asked about. */
-  covered: z.boolean(),
-  /** Names of the imported areas. */
-  areas: z.array(z.string()),
-});
-export type Coverage = z.infer<typeof coverageSchema>;

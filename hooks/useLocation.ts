@@ -1,8 +1,17 @@
 import { useFocusEffect } from 'expo-router';
+import type { Point } from '@/domain/geo';
 import { followLocation, requestLocation, useLocationState } from '@/stores/location';
+import { useSettings } from '@/stores/settings';
 
 /** The live position while the screen is in view. Only `request` ever prompts. */
 export function useLocation() {
   useFocusEffect(followLocation);
   return { ...useLocationState(), request: requestLocation };
+}
+
+/** Where distances are measured from: the phone, or else the chosen town, which has a label. */
+export function useOrigin(): (Point & { label?: string }) | undefined {
+  const { fix } = useLocation();
+  const manualOrigin = useSettings((settings) => settings.manualOrigin);
+  return fix ?? manualOrigin;
 }

@@ -10,7 +10,3 @@ export function isUnreachable(error: unknown): boolean {
 
 /** The HTTP status of a failed request, if it got an answer. */
 export const failureStatus = (error: unknown) => (isAxiosError(error) ? error.response?.status : undefined);
-
-/** The `code` with which our server refused a request. */
-export const failureCode = (error: unknown) =>
-  isAxiosError(error) ? problemSchema.safeParse(error.response?.data).data?.code : undefined;

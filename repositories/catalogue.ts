@@ -1,3 +1,4 @@
+import { filterParams, type PlaceFilter } from '@/domain/filter';
 import { healthSchema } from '@/domain/replies';
 import { http } from '@/lib/api';
 import { SERVER_ADDRESS } from '@/services/serverAddress';
@@ -8,5 +9,5 @@ export async function fetchHealth(signal?: AbortSignal) {
 }
 
 /** The version makes the map ask again after an import. */
-export const placeTilesUrl = (version: string) =>
-  `${SERVER_ADDRESS}/tiles/places/{z}/{x}/{y}.mvt?v=${encodeURIComponent(version)}`;
+export const placeTilesUrl = (version: string, filter: PlaceFilter) =>
+  `${SERVER_ADDRESS}/tiles/places/{z}/{x}/{y}.mvt?${new URLSearchParams({ v: version, ...filterParams(filter) })}`;

@@ -7,12 +7,7 @@ import { mountRegister } from './register/mount';
 import type { Settings } from './settings';
 
 /** In order: a feature may use the services that earlier ones put on the server. */
-const FEATURES = [
-  mountCatalogue,
-  mountRegister,
-  mountBasemap,
-  mountPages,
-];
+const FEATURES = [mountCatalogue, mountRegister, mountBasemap, mountPages];
 
 export async function buildServer(settings: Settings): Promise<Api> {
   mkdirSync(settings.DATA_DIR, { recursive: true, mode: 0o700 });

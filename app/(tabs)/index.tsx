@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { FilterBar } from '@/components/filter/FilterBar';
 import { MapHeaderActions } from '@/components/map/MapHeaderActions';
 import { RemainsMap } from '@/components/map/RemainsMap';
 import { FailureState, LoadingState, Screen } from '@/components/ui';
@@ -9,6 +10,7 @@ export default function MapTab() {
   const { data: assets, error, refetch } = useMapAssets();
   return (
     <Screen title={t('common.appName')} layout="full" actions={<MapHeaderActions />}>
+      <FilterBar />
       {assets ? (
         <RemainsMap assets={assets} />
       ) : error ? (

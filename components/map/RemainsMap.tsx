@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, View } from 'react-native';
 import { Txt } from '@/components/ui';
@@ -8,6 +9,7 @@ import type { PlacePointProperties } from '@/domain/tiles';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useLocation } from '@/hooks/useLocation';
 import type { MapAssetUrls } from '@/services/mapAssets';
+import { useMapRequest } from '@/stores/mapRequest';
 import { useMapView } from '@/stores/mapView';
 import { BASE_ATTRIBUTION, baseStyle } from './baseStyle';
 import { MAX_ZOOM, type MapCanvasHandle } from './canvas';
@@ -26,9 +28,20 @@ export function RemainsMap({ assets }: { assets: MapAssetUrls }) {
   const { fix } = useLocation();
   const canvas = useRef<MapCanvasHandle>(null);
   const background = useMemo(() => baseStyle(assets), [assets]);
-  const [initialView] = useState(useMapView.getState().view);
+  const [initialView] = useState(() => {
+    const { center, zoom = WALKING_ZOOM } = useMapRequest.getState();
+    return center ? { center, zoom } : useMapView.getState().view;
+  });
   const [selectedId, select] = useState<string>();
   const [spot, setSpot] = useState<Bounds>();
+
+  const request = useMapRequest();
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (!focused || !request.center) return;
+    canvas.current?.showPoint(request.center, request.zoom ?? WALKING_ZOOM);
+    useMapRequest.setState({}, true);
+  }, [focused, request]);
 
   // Android's back button closes the card before it leaves the app.
   useFocusEffect(

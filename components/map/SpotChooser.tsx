@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { PlaceHeadline } from '@/components/place/PlaceHeadline';
 import { FailureState, LoadingState, PushButton, Sheet, Tappable } from '@/components/ui';
-import { DEFAULT_FILTER } from '@/domain/filter';
 import type { Bounds } from '@/domain/geo';
 import { usePlaceList } from '@/hooks/usePlaces';
+import { useSettings } from '@/stores/settings';
 
 interface Props {
   bounds: Bounds;
@@ -14,7 +14,8 @@ interface Props {
 /** The members of a cluster that no zoom can split. */
 export function SpotChooser({ bounds, onChoose, onClose }: Props) {
   const { t } = useTranslation();
-  const list = usePlaceList({ filter: DEFAULT_FILTER, bounds });
+  const filter = useSettings((settings) => settings.filter);
+  const list = usePlaceList({ filter, bounds });
   return (
     <Sheet title={t('map.chooser')} onClose={onClose}>
       {list.isPending && <LoadingState />}

@@ -7,8 +7,8 @@ export { MAP_FONT };
 export const BASE_ATTRIBUTION = '© OpenStreetMap · GeoNames';
 
 /** Lake shores are kilometres off in places, so they go before they could put a remain in the water. */
-const LAKES_FADE_ZOOM = 8;
-const LAKES_GONE_ZOOM = 10;
+const LAKES_FADE_ZOOM = 6.5;
+const LAKES_GONE_ZOOM = 8.5;
 
 const townIsDue: FilterSpecification = ['>=', ['zoom'], ['get', 'fromZoom']];
 

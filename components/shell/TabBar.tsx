@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon, Tappable, Txt } from '@/components/ui';
 
 const TABS = [
+  { route: 'nearby', name: 'nearby', icon: 'compass' },
   { route: 'index', name: 'map', icon: 'map' },
 ] as const;
 

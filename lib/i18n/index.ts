@@ -3,10 +3,13 @@ import { initReactI18next } from 'react-i18next';
 import { LANGUAGES } from '@/domain/language';
 import { useSettings } from '@/stores/settings';
 import { common } from './common';
+import { filter } from './filter';
 import { map } from './map';
+import { nearby } from './nearby';
 import { place } from './place';
+import { search } from './search';
 
-const features = { common, map, place };
+const features = { common, map, place, search, filter, nearby };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -3,6 +3,7 @@ import { defineTexts } from './texts';
 export const map = defineTexts({
   en: {
     label: 'Map of ancient remains',
+    search: 'Search places and towns',
     locateMe: 'Locate me',
     allowLocation: 'Show my position',
     noFix: 'No position yet. Check that location is on, and try under open sky.',
@@ -18,6 +19,7 @@ export const map = defineTexts({
   },
   sv: {
     label: 'Karta över fornlämningar',
+    search: 'Sök platser och orter',
     locateMe: 'Hitta mig',
     allowLocation: 'Visa min position',
     noFix: 'Ingen position än. Se till att platstjänster är på och försök under öppen himmel.',

@@ -2,10 +2,10 @@
 export const permissionTexts = {
   en: {
     appName: 'Local History',
-    location: 'Your position shows where you are on the map.',
+    location: 'Your position shows where you are on the map, and what is near you.',
   },
   sv: {
     appName: 'Historia nära',
-    location: 'Din position visar var på kartan du är.',
+    location: 'Din position visar var på kartan du är och vad som finns nära dig.',
   },
 };

@@ -43,3 +43,19 @@ test('locate me moves the map, which reopens there', async ({ page }) => {
   await tap(page, await openMapAt(page, KNOWN.runeStone, 5));
   await expect(card(page)).toContainText('Broborg');
 });
+
+test('a tapped cluster zooms to its members and opens no card', async ({ page, request }) => {
+  const { places } = await (await request.get('/places?near=59.86,17.64&radiusM=8000&themes=graves&limit=500')).json();
+  const mean = (key) => places.reduce((sum, place) => sum + place[key], 0) / places.length;
+  await tap(page, await openMapAt(page, { lat: mean('lat'), lon: mean('lon') }, 4));
+  await expect.poll(async () => (await savedView(page)).zoom).toBeGreaterThan(5);
+  await expect(card(page)).toHaveCount(0);
+});
+
+test('check 2: a town found by search recentres the map', async ({ page }) => {
+  await openMapAt(page, KNOWN.broborg, 6);
+  await page.getByRole('button', { name: 'Search places and towns' }).click();
+  await page.getByRole('textbox').or(page.getByRole('searchbox')).fill('umea');
+  await page.getByRole('button', { name: /Umeå/ }).first().click();
+  await expect.poll(async () => (await savedView(page)).center[1]).toBeCloseTo(63.8, 0);
+});

@@ -40,7 +40,7 @@ export function MapCanvas(props: MapCanvasProps) {
     const created = new WebMap({
       container: container.current!,
       style: background,
-      ...(initialView ?? { bounds: SWEDEN_BOUNDS }),
+      ...(initialView ?? { bounds: SWEDEN_BOUNDS, fitBoundsOptions: { padding: 12 } }),
       minZoom: MIN_ZOOM,
       maxZoom: MAX_ZOOM,
       maxPitch: 0,
@@ -61,6 +61,7 @@ export function MapCanvas(props: MapCanvasProps) {
       setMap(created);
     });
     return () => created.remove();
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- `settle` is an effect event, which this rule predates
   }, [background, initialView]);
 
   useEffect(() => {
@@ -91,7 +92,10 @@ export function MapCanvas(props: MapCanvasProps) {
   async function reportTap(tap: Pixel | undefined) {
     if (!tap || !map?.getSource(PLACE_SOURCE)) return;
     const features = map.queryRenderedFeatures(hitBox(tap), { layers: TAPPABLE_LAYERS });
-    onTap(await pickPin(tap, features, (at) => map.project(at)));
+    const hit = await pickPin(tap, features, (at) => map.project(at));
+    // MapLibre ends the same touch on its next frame, which stops any camera move begun before then.
+    map.once('render', () => setTimeout(() => onTap(hit)));
+    map.triggerRepaint();
   }
 
   return (

@@ -15,7 +15,7 @@ export function PlaceCard({ id, onClose }: { id: string; onClose(): void }) {
       role="region"
       aria-label={t('map.selected')}
       style={floatingShadow}
-      className="absolute bottom-3 left-3 right-3 lg:bottom-auto lg:left-auto lg:top-3 lg:w-[380px]"
+      className="absolute bottom-6 left-3 right-3 lg:bottom-auto lg:left-auto lg:top-3 lg:w-[380px]"
     >
       <View className="flex-row items-start">
         <View className="flex-1">

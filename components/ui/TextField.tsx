@@ -22,7 +22,9 @@ export function TextField({ label, hideLabel, icon, error, trailing, className =
           {label}
         </Txt>
       )}
-      <View className={`flex-row items-center rounded-xl border bg-field ${error ? 'border-alert' : 'border-gold'}`}>
+      <View
+        className={`flex-row items-center rounded-xl border bg-field web:focus-within:border-moss web:focus-within:bg-paper ${error ? 'border-alert' : 'border-gold'}`}
+      >
         {icon && (
           <View className="pl-3">
             <Icon name={icon} size={20} tone="umber" />
@@ -31,7 +33,7 @@ export function TextField({ label, hideLabel, icon, error, trailing, className =
         <TextInput
           aria-label={label}
           placeholderTextColor={palette.muted}
-          className="min-h-12 min-w-0 flex-1 rounded-xl px-3 font-reading text-[18px] text-ink outline-olive"
+          className="min-h-12 min-w-0 flex-1 rounded-xl px-3 font-reading text-[18px] text-ink outline-none"
           {...input}
         />
         {trailing}

@@ -42,3 +42,7 @@ export function compassPoint(bearing: number): CompassPoint {
 export function boundsContain([west, south, east, north]: Bounds, { lat, lon }: Point): boolean {
   return lon >= west && lon <= east && lat >= south && lat <= north;
 }
+
+export function roundPoint({ lat, lon }: Point, decimals: number): Point {
+  return { lat: Number(lat.toFixed(decimals)), lon: Number(lon.toFixed(decimals)) };
+}

@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import type { Point } from '@/domain/geo';
+import { roundPoint, type Point } from '@/domain/geo';
 import { fetchMatches } from '@/repositories/search';
 import { useSettings } from '@/stores/settings';
 
@@ -8,7 +8,7 @@ const TYPING_PAUSE_MS = 200;
 export const isSearchable = (text: string) => text.trim().length >= 2;
 
 /** To about a kilometre, so that a walker's every step does not search again. */
-const roughly = ({ lat, lon }: Point) => ({ lat: Number(lat.toFixed(2)), lon: Number(lon.toFixed(2)) });
+const ORIGIN_DECIMALS = 2;
 
 /** Searches when the typing pauses, and keeps the last matches in view meanwhile. */
 export function useSearch(typed: string, origin?: Point) {
@@ -19,7 +19,7 @@ export function useSearch(typed: string, origin?: Point) {
     return () => clearTimeout(timer);
   }, [typed]);
 
-  const query = { text, filter, near: origin && roughly(origin) };
+  const query = { text, filter, near: origin && roundPoint(origin, ORIGIN_DECIMALS) };
   return useQuery({
     queryKey: ['places', 'search', query],
     queryFn: ({ signal }) => fetchMatches(query, signal),

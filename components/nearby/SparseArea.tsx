@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { resetChoices } from '@/components/filter/choices';
 import { EmptyState, PushButton } from '@/components/ui';
-import { DEFAULT_FILTER, filterParams } from '@/domain/filter';
+import { filterParams } from '@/domain/filter';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatDistance } from '@/lib/format';
 import { useSettings } from '@/stores/settings';
@@ -22,13 +23,7 @@ export function SparseArea({ radiusM, onWiden }: { radiusM: number; onWiden?(): 
       ) : (
         <PushButton icon="map-outline" label={t('nearby.openMap')} onPress={() => router.navigate('/')} />
       )}
-      {filtered && (
-        <PushButton
-          kind="second"
-          label={t('nearby.clearFilter')}
-          onPress={() => useSettings.setState({ filter: DEFAULT_FILTER })}
-        />
-      )}
+      {filtered && <PushButton kind="second" label={t('nearby.clearFilter')} onPress={resetChoices} />}
     </EmptyState>
   );
 }

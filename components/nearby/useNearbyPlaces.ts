@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { distanceM, type Point } from '@/domain/geo';
+import { distanceM, roundPoint, type Point } from '@/domain/geo';
 import { usePlaceList } from '@/hooks/usePlaces';
 import { useSettings } from '@/stores/settings';
 import { useSteadyPoint } from './useSteadyPoint';
@@ -9,8 +9,8 @@ export const WIDE_RADIUS_M = 25_000;
 const RELOAD_AFTER_M = 250;
 const REMEASURE_AFTER_M = 15;
 
-/** Three decimals: about 100 m, which is all the server needs to know. */
-const coarse = (degrees: number) => Number(degrees.toFixed(3));
+/** About 100 m, which is all the server needs to know. */
+const ORIGIN_DECIMALS = 3;
 
 /** The filtered places around an origin, nearest first. A widened search lasts while the origin stays in its area. */
 export function useNearbyPlaces(origin: Point) {
@@ -20,7 +20,7 @@ export function useNearbyPlaces(origin: Point) {
   const [widenedAt, setWidenedAt] = useState<Point>();
   const wide = widenedAt !== undefined && distanceM(widenedAt, centre) < WALKING_RADIUS_M;
   const radiusM = wide ? WIDE_RADIUS_M : WALKING_RADIUS_M;
-  const query = usePlaceList({ filter, radiusM, near: { lat: coarse(centre.lat), lon: coarse(centre.lon) } });
+  const query = usePlaceList({ filter, radiusM, near: roundPoint(centre, ORIGIN_DECIMALS) });
   const loaded = query.data?.places;
   const places = useMemo(
     () => [...(loaded ?? [])].sort((a, b) => distanceM(from, a) - distanceM(from, b)),
